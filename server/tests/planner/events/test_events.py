@@ -24,8 +24,8 @@ def test_invalid_duration_is_refused(account, end_at, expected_code):
     assert account.patch(f"/events/{event_id}", {"end_at": end_at}).json()["code"] == expected_code
 
 
-@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-def test_event_of_another_account_is_not_found(account, other_account, method):
+@pytest.mark.parametrize(("method", "body"), [("PATCH", {"title": "Lunch"}), ("DELETE", None)])
+def test_event_of_another_account_is_not_found(account, other_account, method, body):
     event_id = account.create_record("/events", **DENTIST)
 
-    assert other_account.request(method, f"/events/{event_id}", {"title": "Lunch"}).status_code == 404
+    assert other_account.request(method, f"/events/{event_id}", body).status_code == 404
