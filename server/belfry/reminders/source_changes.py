@@ -13,6 +13,7 @@ from belfry.reminders.delivery.actions.owner_actions import (
     restore_occurrence,
     skip_deliveries,
 )
+from belfry.reminders.delivery.announcements import has_outdated_delivery
 from belfry.reminders.delivery.models import OPEN_STATUSES, Occurrence, OccurrenceStatus
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.models import MANAGED_SOURCES, Reminder
@@ -49,7 +50,9 @@ def reschedule_after_undo(
 
 
 def _has_stale_schedule(transaction: Transaction, reminder: Reminder) -> bool:
-    """Return whether an open occurrence or `next_due_at` no longer matches the source."""
+    """Return whether a sent message, an open occurrence or `next_due_at` no longer matches the source."""
+    if has_outdated_delivery(transaction, reminder):
+        return True
     schedule = load_schedule(transaction, reminder)
     query = select(Occurrence).filter_by(reminder_id=reminder.id).where(Occurrence.status.in_(OPEN_STATUSES))
     if not all(schedule.find_occurrence(occurrence.key) for occurrence in transaction.session.scalars(query)):

@@ -1,7 +1,7 @@
 // Decides what a change of schedule means for a stored occurrence. `predictAlignment` applies it.
 import type { Occurrence, Reminder } from '@/services/api/types';
 import type { PlannedOccurrence } from '../recurrence';
-import { getExpiryTime, isConfirmed, type Delivery } from './occurrences';
+import { isConfirmed, isWithdrawn } from './occurrences';
 import { findPlannedOccurrenceFrom } from './schedule';
 
 type Alignment =
@@ -24,7 +24,7 @@ export function chooseAlignment(
   }
   const { scheduledAt } = planned;
   const previousAt = Date.parse(occurrence.scheduled_at);
-  // A move between two past times changes nothing that was or will be sent.
+  // A move between two past times keeps the occurrence; announcements.ts covers the contacts.
   const isMoved =
     scheduledAt !== previousAt && Math.max(scheduledAt, previousAt) > now;
   if (reminder.lead && isMoved && scheduledAt < Date.parse(reminder.due_at)) {
@@ -68,17 +68,5 @@ function isConfirmationObsolete(
       delivery => delivery.is_owner || delivery.status !== 'acknowledged',
     ) &&
     !source.isCompleted(local_date)
-  );
-}
-
-/** Unlike a skipped delivery, a withdrawn one ended at the instant when its occurrence expired. */
-function isWithdrawn(
-  { status, ended_at }: Delivery,
-  occurrence: Occurrence,
-): boolean {
-  return (
-    status === 'cancelled' &&
-    ended_at !== null &&
-    Date.parse(ended_at) === getExpiryTime(occurrence)
   );
 }

@@ -93,6 +93,18 @@ export function isUnconfirmed(delivery: Delivery): boolean {
   return ['active', 'exhausted', 'missed'].includes(delivery.status);
 }
 
+/** Unlike a skipped delivery, a withdrawn one ended at the instant when its occurrence expired. */
+export function isWithdrawn(
+  { status, ended_at }: Delivery,
+  occurrence: Occurrence,
+): boolean {
+  return (
+    status === 'cancelled' &&
+    ended_at !== null &&
+    Date.parse(ended_at) === getExpiryTime(occurrence)
+  );
+}
+
 export function wasAttemptSent({
   skip_reason,
   failure_reason,

@@ -2,6 +2,7 @@
 import type { Occurrence, Reminder } from '@/services/api/types';
 import { HOUR_MS, MINUTE_MS, toIsoInstant } from '../time';
 import { chooseAlignment } from './alignment';
+import { findLastAttempt, isAttemptOutdated } from './announcements';
 import { needsCheck } from './backups';
 import { listChannelSequence } from './escalation';
 import {
@@ -58,16 +59,13 @@ export function predictAlignment(
       return predictCancellation(unmoved);
     case 'withdraw':
       return predictWithdrawal(occurrence, now);
-    case 'reinstate': {
-      const canResume =
-        scheduledAt <= now && wasSentLast(occurrence, occurrences);
+    case 'reinstate':
       return predictReinstatement(
         renewed,
         reminder,
-        { scheduledAt, canResume },
+        { scheduledAt, occurrences },
         now,
       );
-    }
     case 'reopen':
       return hasAttempts(occurrence)
         ? {
@@ -123,29 +121,22 @@ function getLastAttemptTime(deliveries: Delivery[]): number {
   );
 }
 
-function wasSentLast(
-  occurrence: Occurrence,
-  occurrences: Occurrence[],
-): boolean {
-  const lastAttemptAt = getLastAttemptTime(occurrence.deliveries);
-  return occurrences.every(
-    ({ deliveries }) => getLastAttemptTime(deliveries) <= lastAttemptAt,
-  );
-}
-
 /** Starts the withdrawn deliveries at `scheduledAt`, but resumes those that would repeat their last message. */
 function predictReinstatement(
   occurrence: Occurrence,
   reminder: Reminder,
-  { scheduledAt, canResume }: { scheduledAt: number; canResume: boolean },
+  {
+    scheduledAt,
+    occurrences,
+  }: { scheduledAt: number; occurrences: Occurrence[] },
   now: number,
 ): Occurrence {
-  const isRestarted = ({
-    status,
-    is_owner,
-    next_channel,
-    later_channels,
-  }: Delivery) => {
+  const isRestarted = (delivery: Delivery) => {
+    const { status, is_owner, next_channel, later_channels } = delivery;
+    const lastAttempt = findLastAttempt(delivery, occurrences);
+    const isOutdated =
+      lastAttempt && isAttemptOutdated(lastAttempt, occurrence, reminder);
+    const canResume = scheduledAt <= now && !isOutdated;
     const hasStarted =
       next_channel === null ||
       later_channels.length + 1 <

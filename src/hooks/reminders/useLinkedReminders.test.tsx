@@ -2,6 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
 import type { Services } from '@/app/services';
+import { predictAcknowledgement } from '@/domain/reminders/occurrences';
 import { predictAlignment } from '@/domain/reminders/scheduleChanges';
 import { createEventSource } from '@/domain/reminders/reminderSource';
 import type { Occurrence, Reminder } from '@/services/api/types';
@@ -97,6 +98,18 @@ test('the alert to a backup is the next send after the last channel', () => {
 
   expect(renderNextTime(occurrence, reminderWithBackup)).toBe(
     Date.parse('2027-01-08T09:05:00Z'),
+  );
+});
+
+test.each([
+  ['another start is reminded on Save', '2027-01-08T09:20:00Z', TEST_NOW],
+  ['the same start is not reminded', '2027-01-08T09:15:00Z', undefined],
+])('a contact who confirmed %s', (_name, announcedStart, expected) => {
+  const occurrence = buildOccurrenceSentAt('08:50');
+  occurrence.deliveries[0]!.attempts[0]!.announced_start = announcedStart;
+
+  expect(renderNextTime(predictAcknowledgement(occurrence, TEST_NOW))).toBe(
+    expected,
   );
 });
 

@@ -1,4 +1,8 @@
 import { shallowEqual } from 'react-redux';
+import {
+  buildUnopenedOccurrence,
+  listOutdatedDeliveries,
+} from '@/domain/reminders/announcements';
 import type { ReminderSource } from '@/domain/reminders/reminderSource';
 import { findNextOccurrence } from '@/domain/reminders/schedule';
 import {
@@ -22,7 +26,7 @@ import { REMINDER_DEFAULTS } from '@/redux/reminders/reminders';
 import { selectSourceReminders } from '@/redux/reminders/sourceReminders';
 import { selectTriggerContext } from '@/redux/reminders/stepContext';
 import { toIsoInstant } from '@/domain/time';
-import type { Reminder } from '@/services/api/types';
+import type { Occurrence, Reminder } from '@/services/api/types';
 import { useServices } from '../useServices';
 import { useAppSelector } from '../useStore';
 
@@ -46,6 +50,9 @@ export function useLinkedReminders(
         findLeadAfterChange(reminder, source, now) ?? getTiming(reminder),
     );
   const edits = matchTimings(source.kind, reminders, timings);
+  const leadOccurrences = edits.flatMap(({ reminder }) =>
+    reminder?.lead ? (occurrencesByReminderId.get(reminder.id) ?? []) : [],
+  );
 
   function listDueTimes({ reminder, timing }: TimingEdit): number[] {
     const keepsOwnSchedule =
@@ -63,11 +70,21 @@ export function useLinkedReminders(
       source: { ...source, leads: timings.filter(isLead) },
     };
     const occurrences = occurrencesByReminderId.get(saved.id) ?? [];
+    const announcesNewStart = (occurrence: Occurrence) =>
+      listOutdatedDeliveries(occurrence, saved, leadOccurrences, now).length >
+      0;
+    const unopened = buildUnopenedOccurrence(saved, occurrences, now);
+    if (unopened && announcesNewStart(unopened)) {
+      return [now];
+    }
     const storedTimes = listChangeableOccurrences(occurrences, now).flatMap(
       occurrence => {
         const aligned = predictAlignment(occurrence, saved, occurrences, now);
         if (!aligned) {
           return [];
+        }
+        if (announcesNewStart(aligned)) {
+          return now;
         }
         const startsAtOnce =
           aligned.status === 'sending' &&

@@ -5,7 +5,7 @@ from enum import Enum, auto
 from belfry.core.repeats.recurrence import PlannedOccurrence
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import states
-from belfry.reminders.delivery.models import Delivery, DeliveryStatus, Occurrence, OccurrenceStatus
+from belfry.reminders.delivery.models import DeliveryStatus, Occurrence, OccurrenceStatus
 from belfry.reminders.models import SourceKind
 from belfry.reminders.sources import find_source
 
@@ -30,7 +30,7 @@ def choose_alignment(
     reminder, now = occurrence.reminder, transaction.now
     if planned is None:
         return Alignment.WITHDRAW if reminder.lead else Alignment.CANCEL
-    # A move between two past times changes nothing that was or will be sent.
+    # A move between two past times keeps the occurrence; `announcements` tells the contacts.
     is_moved = (
         planned.due_at != occurrence.scheduled_at and max(planned.due_at, occurrence.scheduled_at) > now
     )
@@ -39,7 +39,7 @@ def choose_alignment(
     if planned.due_at > now and _is_confirmation_obsolete(transaction, occurrence, is_moved):
         return Alignment.REOPEN
     is_upcoming = planned.due_at > now or is_next
-    if reminder.lead and is_upcoming and any(map(_is_withdrawn, occurrence.deliveries)):
+    if reminder.lead and is_upcoming and any(map(states.is_withdrawn, occurrence.deliveries)):
         return Alignment.REINSTATE
     return Alignment.MOVE if is_moved else Alignment.KEEP
 
@@ -57,8 +57,3 @@ def _is_confirmation_obsolete(transaction: Transaction, occurrence: Occurrence, 
     )
     source = find_source(transaction, occurrence.reminder) if is_confirmed_by_owner else None
     return source is not None and not source.is_completed(occurrence.local_date)
-
-
-def _is_withdrawn(delivery: Delivery) -> bool:
-    """Unlike a skipped delivery, a withdrawn one ended at the instant when its occurrence expired."""
-    return delivery.status is DeliveryStatus.CANCELLED and delivery.ended_at == delivery.occurrence.expires_at

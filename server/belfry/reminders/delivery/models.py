@@ -239,6 +239,8 @@ class Attempt(Record):
     """The id of the first attempt of a message that carries several."""
     named_delivery_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     """The recipients whom an alert or follow-up was about; null for a message to a recipient."""
+    announced_start: Mapped[str | None]
+    """The start that an event's lead stated to a contact: an ISO instant in UTC, or an all-day date."""
 
     delivery: Mapped[Delivery] = relationship(viewonly=True, lazy="raise_on_sql")
 

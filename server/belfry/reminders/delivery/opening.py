@@ -13,7 +13,7 @@ from belfry.core.job import NOW, DueRows
 from belfry.core.quarantine import RowFilter, process_due_rows
 from belfry.core.repeats.recurrence import PlannedOccurrence
 from belfry.core.runtime import Runtime, Transaction
-from belfry.reminders.delivery import lifecycle, states
+from belfry.reminders.delivery import announcements, lifecycle, states
 from belfry.reminders.delivery.claiming.fair_claims import limit_claim, limit_recipients
 from belfry.reminders.delivery.claiming.groups import build_group_key
 from belfry.reminders.delivery.claiming.quarantines import postpone_reminder
@@ -62,6 +62,7 @@ def open_reminders(transaction: Transaction, claim: Select[Any]) -> int:
         return 0
     _expire_superseded_occurrences(transaction, reminders)
     preload_sources(transaction, reminders)
+    edited_ids = {reminder.id for reminder in reminders if _is_edited_event_lead(reminder)}
     due_occurrences = {
         reminder: planned for reminder in reminders if (planned := _advance_reminder(transaction, reminder))
     }
@@ -71,7 +72,14 @@ def open_reminders(transaction: Transaction, claim: Select[Any]) -> int:
     for reminder in _find_handled_reminders(transaction, due_occurrences):
         del due_occurrences[reminder]
     _insert_occurrences(transaction, due_occurrences)
+    if edited_ids:
+        announcements.restart_outdated_deliveries(transaction, edited_ids)
     return len(reminders)
+
+
+def _is_edited_event_lead(reminder: ReminderScheduleRow) -> bool:
+    """Return whether `reminder` is due because of an edit, whose time a lead stores in `due_at`."""
+    return announcements.is_event_lead(reminder) and reminder.next_due_at == reminder.due_at
 
 
 def _insert_occurrences(transaction: Transaction, due_occurrences: DueOccurrences) -> None:

@@ -10,7 +10,7 @@ from sqlalchemy import delete, or_, select
 
 from belfry.contacts.models import Contact
 from belfry.core.runtime import Transaction
-from belfry.reminders.delivery import lifecycle, states
+from belfry.reminders.delivery import announcements, lifecycle, states
 from belfry.reminders.delivery.actions.missed_actions import has_missed_answer
 from belfry.reminders.delivery.alignment import Alignment, choose_alignment
 from belfry.reminders.delivery.backups import list_started_backups
@@ -35,7 +35,6 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
         Occurrence.expires_at.is_(None),
     )
     occurrences = lock_occurrences(transaction.session, Occurrence.reminder_id == reminder.id, can_change)
-    last_sent = _find_last_sent_occurrence(occurrences)
     for occurrence in occurrences:
         planned = schedule.find_occurrence(occurrence.key)
         due_at = planned.due_at if planned else occurrence.scheduled_at
@@ -49,12 +48,14 @@ def align_occurrences(transaction: Transaction, reminder: Reminder, earliest: da
             case Alignment.WITHDRAW:
                 _withdraw_occurrence(transaction, occurrence)
             case Alignment.REINSTATE:
-                _reinstate_occurrence(transaction, occurrence, due_at, was_sent_last=occurrence is last_sent)
+                _reinstate_occurrence(transaction, occurrence, due_at, occurrences)
             case Alignment.REOPEN:
                 _reopen_occurrence(transaction, occurrence, due_at)
             case Alignment.MOVE:
                 _move_occurrence(transaction, occurrence, due_at)
     reminder.next_due_at = next_planned.due_at if next_planned else None
+    if announcements.has_outdated_delivery(transaction, reminder):
+        reminder.next_due_at = earliest
 
 
 def cancel_open_occurrences(transaction: Transaction, reminder: Reminder) -> None:
@@ -122,20 +123,8 @@ def _withdraw_occurrence(transaction: Transaction, occurrence: Occurrence) -> No
         lifecycle.refresh_occurrence(transaction, occurrence)
 
 
-def _find_last_sent_occurrence(occurrences: Sequence[Occurrence]) -> Occurrence | None:
-    occurrences_by_attempt_time = {
-        attempt.attempted_at: occurrence
-        for occurrence in occurrences
-        for delivery in occurrence.deliveries
-        for attempt in delivery.attempts
-    }
-    return (
-        occurrences_by_attempt_time[max(occurrences_by_attempt_time)] if occurrences_by_attempt_time else None
-    )
-
-
 def _reinstate_occurrence(
-    transaction: Transaction, occurrence: Occurrence, due_at: datetime, was_sent_last: bool
+    transaction: Transaction, occurrence: Occurrence, due_at: datetime, occurrences: Sequence[Occurrence]
 ) -> None:
     """Start the withdrawn deliveries at `due_at`, but resume those that would repeat their last message.
 
@@ -147,8 +136,10 @@ def _reinstate_occurrence(
     for delivery in occurrence.deliveries:
         if delivery.status is not DeliveryStatus.CANCELLED or not is_current_recipient(delivery):
             continue
+        last_attempt = announcements.find_last_attempt(delivery, occurrences)
+        is_outdated = last_attempt and announcements.is_attempt_outdated(transaction, last_attempt, delivery)
         is_repetition = (
-            was_sent_last and due_at <= transaction.now and states.list_sequence_attempts(delivery)
+            not is_outdated and due_at <= transaction.now and states.list_sequence_attempts(delivery)
         )
         if is_repetition and not has_missed_answer(transaction, delivery):
             lifecycle.resume_delivery(delivery, transaction.now)

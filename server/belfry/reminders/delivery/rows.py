@@ -84,6 +84,7 @@ class AttemptRow:
     failure_reason: FailureReason | None = None
     reply_number: int | None = None
     shared_message_id: UUID | None = None
+    announced_start: str | None = None
 
 
 AnyContact = Contact | ContactRow

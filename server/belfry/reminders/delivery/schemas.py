@@ -55,6 +55,7 @@ class AttemptRecord(ResponseSchema):
     reply_number: int | None = None
     shared_message_id: UUID | None = None
     named_delivery_ids: list[UUID] | None = None
+    announced_start: str | None = None
 
 
 class DeliveryRecord(ResponseSchema):

@@ -39,6 +39,11 @@ def is_stale(delivery: AnyDelivery, now: datetime) -> bool:
     return is_late or is_superseded or is_due_step_paused(delivery, now)
 
 
+def is_withdrawn(delivery: Delivery) -> bool:
+    """Unlike a skipped delivery, a withdrawn one ended at the instant when its occurrence expired."""
+    return delivery.status is DeliveryStatus.CANCELLED and delivery.ended_at == delivery.occurrence.expires_at
+
+
 def list_active_deliveries(occurrence: Occurrence) -> list[Delivery]:
     return [delivery for delivery in occurrence.deliveries if delivery.status is DeliveryStatus.ACTIVE]
 

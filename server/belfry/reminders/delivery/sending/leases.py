@@ -24,6 +24,7 @@ from belfry.core.runtime import Runtime, Transaction
 from belfry.reminders.delivery import lifecycle, states, steps
 from belfry.reminders.delivery.actions.missed_actions import record_missed_action
 from belfry.reminders.delivery.actions.recipient_actions import apply_recipient_action
+from belfry.reminders.delivery.announcements import find_event_start
 from belfry.reminders.delivery.content.preparation import group_attempts, prepare_messages
 from belfry.reminders.delivery.limits.skip_rules import consume_message_quotas, find_rule_violations
 from belfry.reminders.delivery.models import (
@@ -66,7 +67,7 @@ def lease_deliveries(
     transaction: Transaction, channel: Channel, deliveries: Sequence[AnyDelivery], duration: timedelta
 ) -> list[Lease]:
     """Log an attempt for each delivery, finish the steps that need no send, and lease the others."""
-    attempts = [_start_attempt(delivery, channel, transaction.now) for delivery in deliveries]
+    attempts = [_start_attempt(transaction, delivery, channel) for delivery in deliveries]
     _skip_attempts(find_rule_violations(transaction, _filter_unsent(attempts)))
     groups = group_attempts(_filter_unsent(attempts))
     _skip_attempts(consume_message_quotas(transaction, groups))
@@ -131,7 +132,8 @@ def fail_abandoned_attempts(runtime: Runtime) -> None:
     clean_up_rows(runtime, select(Attempt.id).where(is_abandoned).limit(steps.BATCH_SIZE), fail_batch)
 
 
-def _start_attempt(delivery: AnyDelivery, channel: Channel, now: datetime) -> AnyAttempt:
+def _start_attempt(transaction: Transaction, delivery: AnyDelivery, channel: Channel) -> AnyAttempt:
+    now = transaction.now
     attempt: AnyAttempt
     if isinstance(delivery, DeliveryRow):
         attempt = AttemptRow(uuid4(), delivery, channel, now, AttemptResult.SENDING)
@@ -141,6 +143,7 @@ def _start_attempt(delivery: AnyDelivery, channel: Channel, now: datetime) -> An
         attempt = steps.add_attempt(delivery, channel, AttemptResult.SENDING, now)
     attempt.address = find_delivery_address(delivery, channel)
     attempt.token = secrets.token_hex(TOKEN_BYTES)
+    attempt.announced_start = find_event_start(transaction, delivery)
     return attempt
 
 

@@ -59,4 +59,5 @@ def _build_attempt_values(attempt: AttemptRow) -> dict[str, Any]:
         "token": attempt.token,
         "reply_number": attempt.reply_number,
         "shared_message_id": attempt.shared_message_id,
+        "announced_start": attempt.announced_start,
     }
