@@ -54,7 +54,7 @@ class ReminderSource(LeadSource, Protocol):
         return False
 
     def is_skipped(self, day: date) -> bool:
-        """Return whether the completed `day` was left out rather than done."""
+        """Return whether `day` was left out rather than done."""
         return False
 
     def complete_record(self, transaction: Transaction, day: date) -> None:

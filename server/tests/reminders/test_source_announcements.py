@@ -148,3 +148,14 @@ def test_message_about_the_next_date_of_a_series_is_not_a_move(delivery_driver, 
     edit_event(fields)
 
     delivery_driver.expect_messages("09:02")
+
+
+def test_deleted_date_of_a_series_is_not_a_move(account, delivery_driver, edit_event, event_id):
+    edit_event({"repeat_rule": "FREQ=DAILY"})
+    delivery_driver.run_at("09:06")
+    edit_event(EARLIER_TIMES)
+    delivery_driver.expect_messages("09:07", SMS_TO_DAD, SMS_TO_DAD)
+
+    edit_series(account, event_id, original_date="2027-01-09", scope="one").raise_for_status()
+
+    delivery_driver.expect_messages("09:08")

@@ -59,6 +59,7 @@ export function listOutdatedDeliveries(
     ({ local_date }) =>
       local_date === occurrence.local_date ||
       (!hasExpired(occurrence, now) &&
+        !reminder.source?.isSkipped?.(local_date) &&
         !findEventOccurrence(reminder, local_date)),
   );
   return occurrence.deliveries.filter(delivery => {

@@ -30,7 +30,7 @@ export interface ReminderSource {
   ): Iterable<SourceOccurrence>;
   /** Returns whether nothing is left to remind of on `date`. */
   isCompleted(date: string): boolean;
-  /** Returns whether the completed `date` was left out rather than done. */
+  /** Returns whether `date` was left out rather than done. */
   isSkipped?(date: string): boolean;
 }
 
@@ -114,6 +114,7 @@ export function createEventSource(event: CalendarEvent): ReminderSource {
       }
     },
     isCompleted: () => false,
+    isSkipped: date => event.excluded_dates.includes(date),
   };
 }
 

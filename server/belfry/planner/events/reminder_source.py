@@ -31,3 +31,6 @@ class EventReminderSource(ReminderSource):
             yield SourceOccurrence(
                 start_at.astimezone(zone).date(), None if self.event.is_all_day else start_at
             )
+
+    def is_skipped(self, day: date) -> bool:
+        return day in self.event.excluded_dates

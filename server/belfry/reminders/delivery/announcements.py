@@ -143,11 +143,15 @@ def _list_related_occurrences(
     """Return the event's occurrences for the same date, and for the dates that it has left.
 
     The latter do not count for an expired `occurrence`, which another date of its series has superseded.
+    A date that was deleted from a series is not one that the event has left.
     """
     reminder, has_expired = occurrence.reminder, occurrence.has_expired(transaction.now)
+    source = find_source(transaction, reminder)
 
     def is_former_date(day: date) -> bool:
-        return not has_expired and _find_event_occurrence(transaction, reminder, day) is None
+        if has_expired or source is None or source.is_skipped(day):
+            return False
+        return find_source_occurrence(source, day) is None
 
     return [
         other
