@@ -159,3 +159,16 @@ def test_deleted_date_of_a_series_is_not_a_move(account, delivery_driver, edit_e
     edit_series(account, event_id, original_date="2027-01-09", scope="one").raise_for_status()
 
     delivery_driver.expect_messages("09:08")
+
+
+def test_announcement_does_not_take_the_reply_number_of_another_reminder(
+    delivery_driver, create_reminder, edit_event
+):
+    create_reminder(due_at="2027-01-09T12:00:00Z")
+    delivery_driver.expect_messages("2027-01-09T12:00Z", SMS_TO_DAD)
+
+    edit_event(EARLIER_TIMES)
+    delivery_driver.expect_messages("12:01", SMS_TO_DAD)
+    delivery_driver.run_at("12:03")
+
+    assert '"Tablets" (12:00) is marked done' in delivery_driver.send_reply(DAD_PHONE, "DONE 1")

@@ -25,6 +25,7 @@ def assign_reply_numbers(transaction: Transaction, attempts: Sequence[AnyAttempt
 
     A number stays reserved after an acknowledgement, and after its reminder is deleted. Only a later
     occurrence of the same reminder and slot inherits it, so a daily reminder has the same number every day.
+    A delivery that restarts after another one took its number gets a new one.
     """
     now = transaction.now
     addresses = {attempt.address for attempt in attempts if attempt.address}
@@ -46,6 +47,7 @@ def assign_reply_numbers(transaction: Transaction, attempts: Sequence[AnyAttempt
                     Delivery.ended_at >= now - LATE_ACKNOWLEDGEMENT_WINDOW,
                 )
             )
+            .order_by(SentMessage.sent_at)
         ).all()
 
     numbers_by_address: dict[str | None, dict[UUID, int]] = defaultdict(dict)
@@ -53,8 +55,10 @@ def assign_reply_numbers(transaction: Transaction, attempts: Sequence[AnyAttempt
     numbers_by_series = {
         (row.address, row.reminder_id, row.slot, row.role): row.reply_number for row in reservations
     }
+    last_delivery_ids = {(row.address, row.reply_number): row.delivery_id for row in reservations}
     for row in reservations:
-        numbers_by_address[row.address][row.delivery_id] = row.reply_number
+        if row.delivery_id == last_delivery_ids[row.address, row.reply_number]:
+            numbers_by_address[row.address][row.delivery_id] = row.reply_number
         if row.status and is_acknowledgeable(row.status, row.ended_at, now):
             open_numbers_by_address[row.address].add(row.reply_number)
 
