@@ -172,3 +172,12 @@ def test_announcement_does_not_take_the_reply_number_of_another_reminder(
     delivery_driver.run_at("12:03")
 
     assert '"Tablets" (12:00) is marked done' in delivery_driver.send_reply(DAD_PHONE, "DONE 1")
+
+
+def test_move_during_a_pause_keeps_the_confirmation(account, delivery_driver, edit_event, dad_id):
+    account.post(f"/contacts/{dad_id}/pause", {"until": None}).raise_for_status()
+
+    edit_event(EARLIER_TIMES)
+    delivery_driver.run_at("09:06")
+
+    assert [occurrence["status"] for occurrence in account.list_records("occurrences")] == ["acknowledged"]

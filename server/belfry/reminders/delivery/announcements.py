@@ -15,6 +15,7 @@ from belfry.core.repeats.recurrence import OccurrenceKey, PlannedOccurrence
 from belfry.core.runtime import Transaction
 from belfry.reminders.delivery import lifecycle, states
 from belfry.reminders.delivery.models import Attempt, Delivery, DeliveryStatus, Occurrence
+from belfry.reminders.delivery.pause_rules import is_delivery_paused
 from belfry.reminders.delivery.queries import lock_occurrences
 from belfry.reminders.delivery.recipients import is_current_recipient
 from belfry.reminders.delivery.rows import AnyDelivery
@@ -166,6 +167,8 @@ def _needs_restart(transaction: Transaction, delivery: Delivery, related: Sequen
     is_skipped = delivery.status is DeliveryStatus.CANCELLED and not states.is_withdrawn(delivery)
     attempt = find_last_attempt(delivery, related)
     if attempt is None or is_skipped or delivery.is_owner or not is_current_recipient(delivery):
+        return False
+    if is_delivery_paused(delivery, transaction.now):
         return False
     is_starting = any(
         other.due_at and other.due_at <= transaction.now and not other.attempts
