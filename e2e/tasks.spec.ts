@@ -52,7 +52,7 @@ test('a tap turns a highlighted match back into text', async ({
   await app.signIn(account, TASKS_PATH);
   await app.pressButton('New task');
   await app.getField('Task').click();
-  await page.keyboard.type('Shop on Black Friday');
+  await page.keyboard.type('Watch Freaky Friday');
 
   // The input covers the highlight and receives the tap.
   await page.getByTestId('highlight').click({ force: true });
@@ -61,7 +61,7 @@ test('a tap turns a highlighted match back into text', async ({
 
   await app.waitForSync();
   expect(await fetchTasks(account)).toMatchObject([
-    { title: 'Shop on Black Friday', due_date: null },
+    { title: 'Watch Freaky Friday', due_date: null },
   ]);
 });
 
