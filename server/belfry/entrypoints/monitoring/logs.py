@@ -3,8 +3,10 @@
 import logging
 import logging.config
 import traceback
+import warnings
 from typing import Any
 
+from pydantic.warnings import UnsupportedFieldAttributeWarning
 from pythonjsonlogger.json import JsonFormatter
 
 MAX_CAUSE_DEPTH = 8
@@ -41,6 +43,8 @@ def _format_stacks(error: BaseException | None, depth: int) -> str:
 
 def configure_logging() -> None:
     logging.captureWarnings(True)
+    # FastAPI hides this warning with `catch_warnings`, which an import on another thread can revert.
+    warnings.filterwarnings("ignore", category=UnsupportedFieldAttributeWarning)
     logging.config.dictConfig(
         {
             "version": 1,
